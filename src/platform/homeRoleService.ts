@@ -1,0 +1,10 @@
+import type { HomeRoleService } from '../services/HomeRoleService';
+import { callNative } from './callNative';
+import { NativeLauncher } from './specs/NativeLauncher';
+
+export const homeRoleService: HomeRoleService = {
+  isDefaultHome: () => NativeLauncher.isDefaultHome(),
+  openHomeSelector: () => callNative(() => NativeLauncher.openHomeSelector()),
+  openWallpaperPicker: () => callNative(() => NativeLauncher.openWallpaperPicker()),
+  expandNotificationShade: () => callNative(() => NativeLauncher.expandNotificationShade()),
+};
