@@ -60,3 +60,6 @@ export const OVERLAY_TEXT_SHADOW_COLOR = 'rgba(0, 0, 0, 0.75)';
 
 /** A QR code is dark on white in both themes, because many scanners read nothing else. */
 export const QR_COLORS = { module: '#000000', background: '#FFFFFF' };
+
+/** The opacity of an app or widget that is not available. */
+export const DIMMED_OPACITY = 0.4;

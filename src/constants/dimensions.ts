@@ -11,4 +11,9 @@ export const APP_ICON_SIZE = 56;
 /** The corner radius of an app icon or icon tile, as a fraction of its size. */
 export const ICON_RADIUS_RATIO = 0.29;
 /** Screens and sheets are centered at this width on a tablet. */
-export const MAX_CONTENT_WIDTH = 640;
+export const CENTERED_COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+/** Below this window height, screens use their compact layout. */
+export const SHORT_WINDOW_HEIGHT = 720;
+/** How far a finger moves before a swipe starts. */
+export const SWIPE_SLOP = 12;
+export const ICON_LABEL_GAP = 5;

@@ -63,3 +63,11 @@ export interface CameraDetection extends DecodedCode {
   centerX: number;
   centerY: number;
 }
+
+/** `skipped`: "Save scans to history" is off. */
+export type SaveStatus = 'saved' | 'skipped' | 'failed';
+
+export interface ScanOutcome {
+  record: CodeRecord;
+  saveStatus: SaveStatus;
+}
