@@ -1,11 +1,12 @@
+import type { Repository } from '../storage/repository';
 import type { Result } from '../types/result';
 
 export type WriteResult = Result<'storageFailed'>;
 
-/** Runs a repository write and returns its failure as a value. Stores change only on success. */
-export function attemptWrite(write: () => void): WriteResult {
+/** Runs `write` as one transaction and returns its failure as a value. */
+export function attemptWrite(repository: Repository, write: () => void): WriteResult {
   try {
-    write();
+    repository.runInTransaction(write);
     return { ok: true };
   } catch {
     return { ok: false, error: 'storageFailed' };
