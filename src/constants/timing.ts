@@ -10,3 +10,5 @@ export const PRESSED_ICON_SCALE = 0.85;
 export const PRESS_SPRING = { mass: 0.6, stiffness: 420, damping: 20 };
 /** Settles a surface that followed the finger. */
 export const SETTLE_SPRING = { mass: 1, stiffness: 380, damping: 36, overshootClamping: true };
+/** Lands a dropped item. It has a duration, because the item takes no taps until it ends. */
+export const DROP_SPRING = { duration: 160, dampingRatio: 0.85 };

@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { NewerDatabaseError } from '../storage/migrations';
 import { openRepository } from '../storage/repository';
 import type { HomeItem } from '../types/layout';
 import { createAppsStore, type AppsStore } from './appsStore';
@@ -27,8 +28,14 @@ export interface Stores {
   widgetsStore: WidgetsStore;
 }
 
-/** Reads everything that Home needs, synchronously. Throws when the database cannot be read. */
-export function createStores(services: Services): Stores {
+export class DatabaseReadError extends Error {
+  constructor(cause: unknown) {
+    super(`Reading the database failed: ${String(cause)}`);
+    this.name = 'DatabaseReadError';
+  }
+}
+
+function loadStores(services: Services): Stores {
   const repository = openRepository(services.openDatabase());
   const undoStore = createUndoStore();
   const settingsStore = createSettingsStore(repository);
@@ -62,4 +69,13 @@ export function createStores(services: Services): Stores {
     widgetSetup: createWidgetSetup({ services, layoutStore, widgetsStore }),
     widgetsStore,
   };
+}
+
+/** Reads everything that Home needs, synchronously. Throws when the database cannot be read. */
+export function createStores(services: Services): Stores {
+  try {
+    return loadStores(services);
+  } catch (error) {
+    throw error instanceof NewerDatabaseError ? error : new DatabaseReadError(error);
+  }
 }

@@ -1,9 +1,10 @@
-import { toProviderKey } from '../domain/apps/appKeys';
+import { getProviderId, toProviderKey } from '../domain/apps/appKeys';
 import { getWidgetIds } from '../domain/layout/items';
 import { placeWidget, type WidgetDestination } from '../domain/layout/placeWidget';
 import { attemptServiceCall, toServiceFailure } from '../services/attemptServiceCall';
 import type { ServiceErrorCode } from '../services/ServiceError';
 import type { Services } from '../services/Services';
+import type { WidgetItem } from '../types/layout';
 import type { Result } from '../types/result';
 import type { WidgetProvider, WidgetProviderKey } from '../types/widgets';
 import type { LayoutStore, LayoutUpdateError } from './layoutStore';
@@ -15,6 +16,8 @@ export type WidgetSetupResult = Result<LayoutUpdateError | ServiceErrorCode, { i
 /** Allocates, binds, configures and places widgets, one at a time. */
 export interface WidgetSetup {
   addWidget(provider: WidgetProvider, destination: WidgetDestination): Promise<WidgetSetupResult>;
+  /** Gives a restored or broken widget a new id, in the cells that it already has. */
+  bindPlaceholder(item: WidgetItem): Promise<WidgetSetupResult>;
   /** Finishes or abandons a setup that process death or a recreated activity interrupted. */
   resumePendingWidget(): Promise<WidgetSetupResult>;
   /** While detached, a running setup stops after its current step and stays pending. */
@@ -115,14 +118,27 @@ export function createWidgetSetup({
     });
   }
 
-  return {
-    addWidget(provider, destination) {
-      const { needsConfiguration } = provider;
-      return enqueueSetup(() =>
-        startSetup({ provider: toProviderKey(provider), needsConfiguration, destination }),
-      );
-    },
+  function addWidget(
+    provider: WidgetProvider,
+    destination: WidgetDestination,
+  ): Promise<WidgetSetupResult> {
+    const { needsConfiguration } = provider;
+    return enqueueSetup(() =>
+      startSetup({ provider: toProviderKey(provider), needsConfiguration, destination }),
+    );
+  }
 
+  async function bindPlaceholder(item: WidgetItem): Promise<WidgetSetupResult> {
+    const providers = await widgets.listProviders();
+    const provider = providers.find((other) => getProviderId(other) === getProviderId(item));
+    return provider === undefined
+      ? { ok: false, error: 'appUnavailable' }
+      : addWidget(provider, { kind: 'placeholder', itemId: item.id });
+  }
+
+  return {
+    addWidget,
+    bindPlaceholder: (item) => bindPlaceholder(item).catch(toServiceFailure),
     resumePendingWidget: () => enqueueSetup(resumeSetup),
 
     setAttached(value) {

@@ -68,11 +68,3 @@ export function extractFromFolder(layout: Layout, folderId: string, app: AppKey)
     findPage(layout, folder.pageId)?.index,
   );
 }
-
-export function renameFolder(layout: Layout, folderId: string, label: string): LayoutResult {
-  const folder = findItem(layout, folderId);
-  if (folder?.kind !== 'folder') {
-    return { ok: false, error: 'itemNotFound' };
-  }
-  return { ok: true, layout: upsertItem(layout, { ...folder, label: label.trim() }) };
-}

@@ -1,6 +1,7 @@
 import type { Cell, HomeItem, HomeItemContent, Layout, Placement, Span } from '../../types/layout';
 import { createId } from '../../utils/createId';
 import { SINGLE_CELL_SPAN } from './grid';
+import type { LayoutResult } from './LayoutResult';
 
 /** Returns an item that has no position yet. Pass it to `addItem` or `addItemToPage`. */
 export function createItem(
@@ -45,4 +46,13 @@ export function removeItem(layout: Layout, itemId: string): Layout {
 
 export function getWidgetIds(items: HomeItem[]): number[] {
   return items.flatMap((item) => (item.kind === 'widget' ? (item.widgetId ?? []) : []));
+}
+
+/** Sets the label of a folder or a pinned code. */
+export function renameItem(layout: Layout, itemId: string, label: string): LayoutResult {
+  const item = findItem(layout, itemId);
+  if (item?.kind !== 'folder' && item?.kind !== 'code') {
+    return { ok: false, error: 'itemNotFound' };
+  }
+  return { ok: true, layout: upsertItem(layout, { ...item, label: label.trim() }) };
 }

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../constants/dimensions';
+import { Text } from './Text';
+
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+});

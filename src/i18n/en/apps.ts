@@ -1,0 +1,27 @@
+export const apps = {
+  addedToHome: 'Added to Home',
+  addToHome: 'Add to home',
+  allHidden: {
+    title: 'Your apps are hidden',
+    message: 'Bring them back in Settings, under Hidden apps.',
+  },
+  hidden: '{{label}} is hidden',
+  hide: 'Hide',
+  letterIndex: 'Letter index',
+  loadFailed: 'Your apps didn’t load',
+  nextLetter: 'Next letter',
+  noMatch: 'No apps match',
+  previousLetter: 'Previous letter',
+  searchPlaceholder_zero: 'Search apps',
+  searchPlaceholder_one: 'Search 1 app',
+  searchPlaceholder_other: 'Search {{count}} apps',
+  showActions: 'Show actions',
+  tabs: { personal: 'Personal', work: 'Work' },
+  unavailableLabel: '{{label}}, unavailable',
+  uninstall: 'Uninstall',
+  workLabel: 'Work {{label}}',
+  workPaused: {
+    title: 'Work apps are paused',
+    message: 'Open one, and Android offers to turn them back on.',
+  },
+} as const;
