@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+
+import { OVERLAY_COLORS } from '../../../constants/colors';
+import { RADII } from '../../../constants/dimensions';
+import { DROP_SPRING } from '../../../constants/timing';
+import type { Area } from '../../../domain/layout/grid';
+import { resizeWidget } from '../../../domain/layout/moveItem';
+import { getSpanLimits, type ResizeEdge } from '../../../domain/layout/widgetSpans';
+import { useNotifier } from '../../../hooks/useNotifier';
+import { useLayoutStore } from '../../../stores/StoresContext';
+import type { HomeItem } from '../../../types/layout';
+import type { WidgetProvider } from '../../../types/widgets';
+import type { HomeGeometry } from '../geometry/homeGeometry';
+import { getAreaRect } from '../geometry/itemRects';
+import { getAnimatedRectStyle, insetRect, type Rect } from '../geometry/rects';
+import { ResizeHandle } from './ResizeHandle';
+
+const FRAME_INSET = 3;
+
+interface ResizeFrameProps {
+  item: HomeItem;
+  provider: WidgetProvider;
+  geometry: HomeGeometry;
+}
+
+/** Outlines a widget, with a handle on each edge that its provider lets move. */
+export function ResizeFrame({ item, provider, geometry }: ResizeFrameProps): ReactNode {
+  const { reportResult } = useNotifier();
+  const updateLayout = useLayoutStore((state) => state.updateLayout);
+  const draftArea = useSharedValue<Area | null>(null);
+  const frameRect = useDerivedValue<Rect>(() =>
+    withSpring(
+      { ...insetRect(getAreaRect(geometry, draftArea.get() ?? item), FRAME_INSET) },
+      DROP_SPRING,
+    ),
+  );
+  const frameStyle = useAnimatedStyle(() => getAnimatedRectStyle(frameRect.get()));
+  const limits = getSpanLimits(provider, geometry, item);
+  const edges: ResizeEdge[] = [];
+  if (limits.minimum.spanX < limits.maximum.spanX) {
+    edges.push('start', 'end');
+  }
+  if (limits.minimum.spanY < limits.maximum.spanY) {
+    edges.push('top', 'bottom');
+  }
+
+  function handleRelease(area: Area): void {
+    reportResult(updateLayout((layout) => resizeWidget(layout, item.id, area)));
+    draftArea.set(null);
+  }
+
+  if (edges.length === 0) {
+    return null;
+  }
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Animated.View style={[styles.frame, frameStyle]} />
+      {edges.map((edge) => (
+        <ResizeHandle
+          key={edge}
+          edge={edge}
+          area={item}
+          limits={limits}
+          geometry={geometry}
+          frameRect={frameRect}
+          draftArea={draftArea}
+          onRelease={handleRelease}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+  frame: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderRadius: RADII.dock,
+    borderWidth: 2,
+    borderColor: OVERLAY_COLORS.accent,
+  },
+});
