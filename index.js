@@ -1,5 +1,5 @@
 import { AppRegistry } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
@@ -11,7 +11,9 @@ const services = createAndroidServices();
 function Root({ activityId }) {
   return (
     <CurrentActivityGate activityId={activityId}>
-      <App services={services} initialMetrics={initialWindowMetrics} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <App services={services} />
+      </SafeAreaProvider>
     </CurrentActivityGate>
   );
 }
