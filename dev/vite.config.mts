@@ -1,0 +1,21 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+// The libraries ship their browser code as `.web.js` files, and some ship JSX in `.js` files.
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => {
+  const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
+  return {
+    root: import.meta.dirname,
+    plugins: [react({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+    define,
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+    optimizeDeps: {
+      rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define } },
+    },
+    build: { outDir: '../build/preview', emptyOutDir: true, rolldownOptions: { moduleTypes } },
+    server: { host: '127.0.0.1' },
+  };
+});
