@@ -7,6 +7,7 @@ import './preview/preview.css';
 import { createRoot } from 'react-dom/client';
 
 import { ControlPanel } from './preview/ControlPanel';
+import { emulateAndroidTouch } from './preview/emulateAndroidTouch';
 import { PhoneView } from './preview/PhoneView';
 import { startPhone } from './preview/startPhone';
 
@@ -23,6 +24,6 @@ if (innerWidth >= MIN_PANEL_WINDOW_WIDTH && parameters.get('panel') !== 'off') {
   document.body.dataset.wallpaper = parameters.get('wallpaper') ?? 'sample';
   // In the capture phase, because a text input stops the propagation of key events.
   addEventListener('keydown', (event) => event.key === 'Escape' && phone.device.pressBack(), true);
-  performance.mark('app-start');
-  root.render(<PhoneView phone={phone} />);
+  emulateAndroidTouch();
+  root.render(<PhoneView phone={phone} onCommit={() => (phone.commitCount += 1)} />);
 }

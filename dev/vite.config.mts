@@ -8,14 +8,19 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   return {
-    root: import.meta.dirname,
     plugins: [react({ babel: { plugins: ['react-native-worklets/plugin'] } })],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define } },
     },
-    build: { outDir: '../build/preview', emptyOutDir: true, rolldownOptions: { moduleTypes } },
+    build: {
+      outDir: '../build/preview',
+      emptyOutDir: true,
+      minify: mode === 'production',
+      chunkSizeWarningLimit: 10_000,
+      rolldownOptions: { moduleTypes },
+    },
     server: { host: '127.0.0.1' },
   };
 });

@@ -61,6 +61,7 @@ export function createFakeServices(
         );
       },
       openWallpaperPicker: () => showNotice('Opened the wallpaper picker'),
+      getWallpaperLuminance: async () => getState().wallpaperLuminance,
       expandNotificationShade: () => showNotice('Opened the notification shade'),
     },
     intents: {

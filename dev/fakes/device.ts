@@ -23,6 +23,7 @@ export interface DeviceState {
   profiles: Profile[];
   isDefaultHome: boolean;
   is24HourFormat: boolean;
+  wallpaperLuminance: number;
   cameraPermission: PermissionState;
   mediaPermission: PermissionState;
   usageAccess: 'granted' | 'denied';
@@ -50,6 +51,7 @@ const INITIAL_STATE: DeviceState = {
   profiles: [PERSONAL_PROFILE],
   isDefaultHome: false,
   is24HourFormat: true,
+  wallpaperLuminance: 0.07,
   cameraPermission: 'undetermined',
   mediaPermission: 'granted',
   usageAccess: 'denied',

@@ -8,18 +8,18 @@ import { SystemUi } from './SystemUi';
 
 const INSETS = { top: 36, bottom: 24, left: 0, right: 0 };
 
-/** Marks each React commit on the performance timeline, where tests and benchmarks read it. */
-function markCommit(): void {
-  performance.mark('react-commit');
+interface PhoneViewProps {
+  phone: Phone;
+  onCommit: () => void;
 }
 
-export function PhoneView({ phone }: { phone: Phone }): ReactNode {
+export function PhoneView({ phone, onCommit }: PhoneViewProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={INSETS}>
-        <Profiler id="app" onRender={markCommit}>
+        <Profiler id="app" onRender={onCommit}>
           <App services={phone.services} />
         </Profiler>
         <SystemUi device={phone.device} />

@@ -32,6 +32,25 @@ textarea:focus {
   background: white;
 }
 
+/* As on Android: a clipping view never scrolls, and an image is not dragged out of the page. */
+[class*='r-overflow-'] {
+  overflow: clip !important;
+}
+img {
+  pointer-events: none;
+}
+
+/* As on Android: a list scrolls under a row's gesture, and at its top leaves a pull to its sheet. */
+[class*='r-overflowY']:not([class*='r-touchAction']) {
+  touch-action: pan-down !important;
+  &[data-scrolled] {
+    touch-action: pan-y !important;
+  }
+  div:not([class*='r-overflowY']) {
+    touch-action: auto !important;
+  }
+}
+
 .system-bars {
   position: fixed;
   inset: 0;

@@ -13,6 +13,8 @@ import { openBrowserStorage } from './browserStorage';
 export interface Phone {
   device: FakeDevice;
   services: Services;
+  /** The number of commits that the React Profiler has reported for the app. */
+  commitCount: number;
 }
 
 declare global {
@@ -35,6 +37,7 @@ const STATE_BY_PARAMETER: Record<string, Partial<DeviceState>> = {
   'ad=loaded': { adMode: 'loaded' },
   'ad=slow': { adMode: 'slow' },
   'clock=12': { is24HourFormat: false },
+  'wallpaper=white': { wallpaperLuminance: 1 },
   'apps=international': { apps: [...SAMPLE_APPS, ...INTERNATIONAL_APPS] },
 };
 
@@ -47,6 +50,7 @@ const STATE_AFTER_RESTART: Partial<DeviceState> = {
   usageMode: 'sample',
   cameraFailure: null,
   is24HourFormat: true,
+  wallpaperLuminance: 0.07,
 };
 
 /** Restores the phone and its database from the browser, so that a reload acts as a restart. */
@@ -74,6 +78,7 @@ export async function startPhone(parameters: URLSearchParams): Promise<Phone> {
 
   return {
     device,
+    commitCount: 0,
     services: createFakeServices(device, {
       ...createBrowserFileServices(device),
       openDatabase: () => driver,

@@ -32,7 +32,8 @@ export function createSampleUsageEvents(now: number): UsageEvent[] {
         { type: 'activityResumed', timestamp: startsAt, packageName, className },
       );
     }
-    endsAt = startsAt - ((index * index * 13) % 61) * MINUTE_MS;
+    const dayFactor = 0.7 + ((new Date(startsAt).getDay() * 3) % 7) / 4;
+    endsAt = startsAt - Math.round(((index * index * 13) % 61) * dayFactor) * MINUTE_MS;
   }
   return events.reverse();
 }

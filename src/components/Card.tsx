@@ -34,14 +34,19 @@ interface CardSegmentProps {
 
 /** One row of a virtualized list. Consecutive segments look like one `RowGroup`. */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
+  const borderTopWidth = isFirst ? BORDER_WIDTH : 0;
   return (
-    <Card style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>{children}</Card>
+    <Card
+      style={[{ borderTopWidth }, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}
+    >
+      {children}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, overflow: 'hidden' },
   divider: { height: BORDER_WIDTH },
-  joinedAbove: { borderTopWidth: 0, borderTopStartRadius: 0, borderTopEndRadius: 0 },
+  joinedAbove: { borderTopStartRadius: 0, borderTopEndRadius: 0 },
   joinedBelow: { borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
 });

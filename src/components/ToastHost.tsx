@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -36,13 +36,20 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <ToastClearanceContext value={setClearance}>
       {children}
-      <Toast
-        config={TOAST_CONFIG}
-        type="message"
-        position="bottom"
-        bottomOffset={insets.bottom + clearance + SPACING.md}
-        visibilityTime={TOAST_DURATION_MS}
-      />
+      {/* The library fixes its offset when a toast is shown, but a toast can outlive its screen. */}
+      <View style={[styles.area, { bottom: insets.bottom + clearance }]}>
+        <Toast
+          config={TOAST_CONFIG}
+          type="message"
+          position="bottom"
+          bottomOffset={SPACING.md}
+          visibilityTime={TOAST_DURATION_MS}
+        />
+      </View>
     </ToastClearanceContext>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
+});

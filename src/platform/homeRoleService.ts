@@ -6,5 +6,6 @@ export const homeRoleService: HomeRoleService = {
   isDefaultHome: () => NativeLauncher.isDefaultHome(),
   openHomeSelector: () => callNative(() => NativeLauncher.openHomeSelector()),
   openWallpaperPicker: () => callNative(() => NativeLauncher.openWallpaperPicker()),
+  getWallpaperLuminance: () => callNative(() => NativeLauncher.getWallpaperLuminance()),
   expandNotificationShade: () => callNative(() => NativeLauncher.expandNotificationShade()),
 };

@@ -37,6 +37,7 @@ describe.each([
   ['copySensitiveText', clipboardService.copySensitiveText, ['secret123']],
   ['openHomeSelector', homeRoleService.openHomeSelector, []],
   ['openWallpaperPicker', homeRoleService.openWallpaperPicker, []],
+  ['getWallpaperLuminance', homeRoleService.getWallpaperLuminance, []],
   ['expandNotificationShade', homeRoleService.expandNotificationShade, []],
   ['openUri', intentService.openUri, ['https://example.org']],
   ['searchWeb', intentService.searchWeb, ['4006381333931']],

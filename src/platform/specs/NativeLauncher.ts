@@ -71,6 +71,7 @@ export interface Spec extends TurboModule {
   isDefaultHome(): boolean;
   openHomeSelector(): Promise<void>;
   openWallpaperPicker(): Promise<void>;
+  getWallpaperLuminance(): Promise<number | null>;
   expandNotificationShade(): Promise<void>;
 
   hasUsageAccess(): Promise<boolean>;

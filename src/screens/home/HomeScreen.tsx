@@ -27,7 +27,7 @@ export function HomeScreen(): ReactNode {
   const openFolderId = useHomeStore((state) => state.openFolderId);
   const openItem = useLayoutStore((state) => findItem(state.layout, openFolderId));
   useSystemBars(isDrawerOpen ? colors : OVERLAY_COLORS);
-  useToastClearance(isDrawerOpen ? 0 : geometry.height - insets.bottom - geometry.toolbar.y);
+  useToastClearance(isDrawerOpen ? 0 : geometry.height - insets.bottom - geometry.pageIndicator.y);
   useLaunchRequests();
 
   return (

@@ -83,5 +83,5 @@ export function CodeDisplay({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  heading: { paddingBottom: SPACING.sm },
+  heading: { gap: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -108,28 +108,26 @@ export function CameraScanner({
             />
           }
         />
-        <View style={styles.footer}>
+        <BottomBar style={styles.footer}>
           <Text variant="button" isCentered isCompact>
             {t('scan.hint')}
           </Text>
           {capabilities.maxZoomFactor >= 2 && (
             <ZoomToggle zoomFactor={zoomFactor} onSelect={selectZoom} />
           )}
-          <BottomBar>
-            <ButtonRow>
-              {capabilities.hasTorch && (
-                <Button
-                  variant={isTorchOn ? 'primary' : 'outlined'}
-                  icon="flashlight"
-                  label={t('scan.torch')}
-                  accessibilityLabel={t(isTorchOn ? 'scan.torchOn' : 'scan.torch')}
-                  onPress={() => setIsTorchOn(!isTorchOn)}
-                />
-              )}
-              <Button {...imageButton} variant="outlined" />
-            </ButtonRow>
-          </BottomBar>
-        </View>
+          <ButtonRow>
+            {capabilities.hasTorch && (
+              <Button
+                variant={isTorchOn ? 'primary' : 'outlined'}
+                icon="flashlight"
+                label={t('scan.torch')}
+                accessibilityLabel={t(isTorchOn ? 'scan.torchOn' : 'scan.torch')}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            )}
+            <Button {...imageButton} variant="outlined" />
+          </ButtonRow>
+        </BottomBar>
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import { getRectStyle, type Rect } from '../geometry/rects';
 export function FirstRunHint({ rect }: { rect: Rect }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[getRectStyle(rect), styles.hint]}>
+    <View style={[getRectStyle(rect), styles.hint, { paddingBottom: rect.height / 4 }]}>
       <Icon name="chevron-double-up" size={30} />
       <Text variant="subtitle" isCentered style={styles.title}>
         {t('home.hint.title')}
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingBottom: SPACING.xxxl,
+    paddingHorizontal: SPACING.lg,
   },
   title: { fontSize: 18, lineHeight: 24 },
 });
