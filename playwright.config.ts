@@ -21,9 +21,11 @@ export default defineConfig({
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots' },
   ],
+  // A development build keeps React's warnings and Profiler, and runs beside `npm run dev`.
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    command: `vite build dev --mode development && vite preview dev --port ${PORT} --strictPort`,
+    env: { NODE_ENV: 'development' },
     url: `http://127.0.0.1:${PORT}`,
-    stderr: 'ignore',
+    timeout: 180_000,
   },
 });

@@ -21,6 +21,7 @@ execFileSync(
     '--platform=android',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${BUNDLE_PATH}`,
     `--sourcemap-output=${SOURCE_MAP_PATH}`,
