@@ -4,6 +4,16 @@ import { findChromium } from './scripts/findChromium';
 
 const PORT = 5183;
 
+export function createPreviewServer(mode: 'development' | 'production') {
+  return {
+    command: `vite build dev --mode ${mode} && vite preview dev --port ${PORT} --strictPort`,
+    cwd: __dirname,
+    env: { NODE_ENV: mode },
+    url: `http://127.0.0.1:${PORT}`,
+    timeout: 180_000,
+  };
+}
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
@@ -22,10 +32,5 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'scripts/screenshots' },
   ],
   // A development build keeps React's warnings and Profiler, and runs beside `npm run dev`.
-  webServer: {
-    command: `vite build dev --mode development && vite preview dev --port ${PORT} --strictPort`,
-    env: { NODE_ENV: 'development' },
-    url: `http://127.0.0.1:${PORT}`,
-    timeout: 180_000,
-  },
+  webServer: createPreviewServer('development'),
 });

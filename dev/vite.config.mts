@@ -19,7 +19,7 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       minify: mode === 'production',
       chunkSizeWarningLimit: 10_000,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
     },
     server: { host: '127.0.0.1' },
   };

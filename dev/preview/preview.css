@@ -51,6 +51,12 @@ img {
   }
 }
 
+/* As on Android: a covered screen keeps its layout. A list would otherwise measure rows as empty. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .system-bars {
   position: fixed;
   inset: 0;

@@ -8,11 +8,12 @@ import { createSqlJsDriver } from '../fakes/sqlJsDriver';
 import { INTERNATIONAL_APPS, SAMPLE_APPS } from '../samples/apps';
 import { loadSampleData } from '../samples/loadSampleData';
 import { createBrowserFileServices } from './browserFiles';
-import { openBrowserStorage } from './browserStorage';
+import { openBrowserStorage, type BrowserStorage } from './browserStorage';
 
 export interface Phone {
   device: FakeDevice;
   services: Services;
+  storage: BrowserStorage;
   /** The number of commits that the React Profiler has reported for the app. */
   commitCount: number;
 }
@@ -78,6 +79,7 @@ export async function startPhone(parameters: URLSearchParams): Promise<Phone> {
 
   return {
     device,
+    storage,
     commitCount: 0,
     services: createFakeServices(device, {
       ...createBrowserFileServices(device),

@@ -6,67 +6,82 @@ export interface Session extends Interval {
   packageName: string;
 }
 
-interface OpenSession {
+interface Activity {
   packageName: string;
-  startsAt: number;
-  /** When another activity first resumed. It stands in for an end event that never arrives. */
+  /** Null while the activity is not in the foreground. */
+  resumedAt: number | null;
+  /** When another activity next resumed. It stands in for an end event that never arrives. */
   supersededAt: number | null;
+  isAwaitingStop: boolean;
 }
 
 /** Pairs start and end events by package and class. An end without a start is ignored. */
 export function pairSessions(events: UsageEvent[], now: number): Session[] {
   const sessions: Session[] = [];
-  const openSessions = new Map<string, OpenSession>();
-  const pausedActivityIds = new Set<string>();
+  const activitiesByPackage = new Map<string, Map<string | null, Activity>>();
+  const resumedActivities = new Set<Activity>();
+  let lastResumedActivity: Activity | null = null;
 
-  function closeSession(activityId: string, endsAt: number): void {
-    const session = openSessions.get(activityId);
-    if (session !== undefined) {
-      sessions.push({ packageName: session.packageName, startsAt: session.startsAt, endsAt });
-      openSessions.delete(activityId);
+  function getActivity({ packageName, className }: UsageEvent): Activity {
+    const activitiesByClass =
+      activitiesByPackage.get(packageName) ?? new Map<string | null, Activity>();
+    let activity = activitiesByClass.get(className);
+    if (activity === undefined) {
+      activity = { packageName, resumedAt: null, supersededAt: null, isAwaitingStop: false };
+      activitiesByPackage.set(packageName, activitiesByClass.set(className, activity));
     }
+    return activity;
   }
 
-  function closeUnterminatedSession(activityId: string, latestEnd: number): void {
-    closeSession(activityId, openSessions.get(activityId)?.supersededAt ?? latestEnd);
+  function closeSession(activity: Activity, endsAt: number): void {
+    if (activity.resumedAt !== null) {
+      sessions.push({ packageName: activity.packageName, startsAt: activity.resumedAt, endsAt });
+      activity.resumedAt = null;
+    }
   }
 
   const sortedEvents = [...events].sort((first, second) => first.timestamp - second.timestamp);
-  for (const { type, timestamp, packageName, className } of sortedEvents) {
-    const activityId = `${packageName}/${className}`;
-    switch (type) {
+  for (const event of sortedEvents) {
+    const { timestamp } = event;
+    const activity = getActivity(event);
+    switch (event.type) {
       case 'activityResumed':
-        closeUnterminatedSession(activityId, timestamp);
-        for (const session of openSessions.values()) {
-          session.supersededAt ??= timestamp;
+        if (lastResumedActivity !== null) {
+          lastResumedActivity.supersededAt = timestamp;
         }
-        openSessions.set(activityId, { packageName, startsAt: timestamp, supersededAt: null });
+        closeSession(activity, activity.supersededAt ?? timestamp);
+        activity.resumedAt = timestamp;
+        activity.supersededAt = null;
+        resumedActivities.add(activity);
+        lastResumedActivity = activity;
         break;
       case 'activityPaused':
-        closeSession(activityId, timestamp);
-        pausedActivityIds.add(activityId);
+        closeSession(activity, timestamp);
+        activity.isAwaitingStop = true;
         break;
       case 'activityStopped':
         // A stop that follows a pause belongs to the paused instance, not to a newer one.
-        if (!pausedActivityIds.delete(activityId)) {
-          closeSession(activityId, timestamp);
+        if (!activity.isAwaitingStop) {
+          closeSession(activity, timestamp);
         }
+        activity.isAwaitingStop = false;
         break;
       case 'screenOff':
       case 'deviceShutdown':
-        for (const openActivityId of [...openSessions.keys()]) {
-          closeSession(openActivityId, timestamp);
+        for (const resumedActivity of resumedActivities) {
+          closeSession(resumedActivity, timestamp);
         }
+        resumedActivities.clear();
         break;
       case 'deviceStartup':
         // The device lost power at an unknown time, so an open session has no known length.
-        openSessions.clear();
-        pausedActivityIds.clear();
+        resumedActivities.clear();
+        activitiesByPackage.clear();
         break;
     }
   }
-  for (const activityId of [...openSessions.keys()]) {
-    closeUnterminatedSession(activityId, now);
+  for (const activity of resumedActivities) {
+    closeSession(activity, activity.supersededAt ?? now);
   }
   return sessions;
 }

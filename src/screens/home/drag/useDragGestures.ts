@@ -73,6 +73,8 @@ export function useDragGestures(
     onActivate: () => {
       'worklet';
       reportedZoneKey.set('');
+      // The drag layer can mount before the controller's write reaches the UI thread.
+      center.set(touchStart.get());
       scheduleOnRN(startDrag, touchStart.get());
     },
     onUpdate: (event) => {

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { ScrollView, type PanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +37,7 @@ interface AppGridProps {
   onAppPress: (app: AppKey) => void;
 }
 
-export function AppGrid({
+export const AppGrid = memo(function AppGrid({
   apps,
   columnCount,
   hasLetterIndex,
@@ -85,7 +93,7 @@ export function AppGrid({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

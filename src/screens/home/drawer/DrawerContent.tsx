@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -34,6 +34,10 @@ export function DrawerContent({ width, pullDown }: DrawerContentProps): ReactNod
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<ProfileTab>('personal');
   const { apps, appCount, hasWorkApps, isSearching } = useDrawerApps(query, tab);
+  // Deferred, so that a keystroke shows before the grid's cells render.
+  const gridApps = useDeferredValue(apps);
+  const hasLetterIndex = useDeferredValue(!isSearching);
+  const scrollResetKey = useDeferredValue([drawerMode === 'closed', tab, query].join());
   const hasTabs = hasWorkApps && !isSearching;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_CELL_WIDTH));
 
@@ -96,10 +100,10 @@ export function DrawerContent({ width, pullDown }: DrawerContentProps): ReactNod
         <DrawerEmptyState isSearching={isSearching} columnCount={columnCount} />
       ) : (
         <AppGrid
-          apps={apps}
+          apps={gridApps}
           columnCount={columnCount}
-          hasLetterIndex={!isSearching}
-          scrollResetKey={[drawerMode === 'closed', tab, query].join()}
+          hasLetterIndex={hasLetterIndex}
+          scrollResetKey={scrollResetKey}
           pullDown={pullDown}
           onAppPress={openApp}
         />
