@@ -44,7 +44,8 @@ export function createFakeServices(
       is24HourFormat: () => getState().is24HourFormat,
       getLocale: () => 'en-GB',
       setFullBrightness: (isFullBrightness) => setState({ isFullBrightness }),
-      setSystemBarIconStyle: (systemBarIconStyle) => setState({ systemBarIconStyle }),
+      setSystemBarIconStyle: (statusBarStyle, navigationBarStyle) =>
+        setState({ statusBarStyle, navigationBarStyle }),
     },
     haptics: { playTick: () => undefined, playScanVibration: () => undefined },
     homeRole: {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { BarIconStyle } from '../../src/services/DisplayService';
 import type { LaunchRequest } from '../../src/services/LaunchRequestService';
 import type { HomePressEvent } from '../../src/services/LifecycleService';
 import type { PermissionState } from '../../src/services/PermissionService';
@@ -39,7 +40,8 @@ export interface DeviceState {
   launchRequests: LaunchRequest[];
   isActive: boolean;
   isFullBrightness: boolean;
-  systemBarIconStyle: 'light' | 'dark';
+  statusBarStyle: BarIconStyle;
+  navigationBarStyle: BarIconStyle;
   prompt: SystemPrompt | null;
   /** What the phone did in response to the app, such as opening another app. Newest last. */
   notices: string[];
@@ -66,7 +68,8 @@ const INITIAL_STATE: DeviceState = {
   launchRequests: [],
   isActive: true,
   isFullBrightness: false,
-  systemBarIconStyle: 'light',
+  statusBarStyle: 'light',
+  navigationBarStyle: 'light',
   prompt: null,
   notices: [],
 };

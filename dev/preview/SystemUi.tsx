@@ -10,7 +10,7 @@ function getTimeText(): string {
 
 /** What Android draws around the app: the system bars, dialogs and a notice for each launch. */
 export function SystemUi({ device }: { device: FakeDevice }): ReactNode {
-  const { prompt, notices, systemBarIconStyle } = useStore(device.store);
+  const { prompt, notices, statusBarStyle, navigationBarStyle } = useStore(device.store);
   const [timeText, setTimeText] = useState(getTimeText);
 
   useEffect(() => {
@@ -20,7 +20,10 @@ export function SystemUi({ device }: { device: FakeDevice }): ReactNode {
 
   return (
     <>
-      <div aria-hidden className={`system-bars ${systemBarIconStyle}`}>
+      <div
+        aria-hidden
+        className={`system-bars ${statusBarStyle}-status ${navigationBarStyle}-navigation`}
+      >
         <span>{timeText}</span>
         {[mdiWifiStrength4, mdiSignalCellular3, mdiBattery].map((glyph) => (
           <svg key={glyph} viewBox="0 0 24 24">

@@ -67,7 +67,8 @@ img {
   font-weight: 500;
   color: white;
   pointer-events: none;
-  &.dark {
+  &.dark-status,
+  &.dark-navigation::after {
     color: #101210;
   }
   span {

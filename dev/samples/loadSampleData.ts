@@ -25,11 +25,11 @@ function getAppKey(label: string): AppKey {
   return toAppKey(getSampleApp(label));
 }
 
-export function createSampleShortcut(label: string): HomeItem {
+function createSampleShortcut(label: string): HomeItem {
   return createItem({ kind: 'shortcut', ...getAppKey(label) });
 }
 
-export function createSampleFolder(label: string, appLabels: string[]): HomeItem {
+function createSampleFolder(label: string, appLabels: string[]): HomeItem {
   return createItem({ kind: 'folder', label, apps: appLabels.map(getAppKey) });
 }
 

@@ -6,7 +6,7 @@ import { useAsyncValue } from '../hooks/useAsyncValue';
 import type { AdPlacement } from '../services/AdSlot';
 import { useServices } from '../services/ServicesContext';
 
-export const AD_TIMEOUT_MS = 3_000;
+const AD_TIMEOUT_MS = 3_000;
 
 /** Takes no space unless an ad loads within `AD_TIMEOUT_MS`. */
 export function AdBanner({ placement }: { placement: AdPlacement }): ReactNode {

@@ -4,6 +4,7 @@ import { GestureDetector, ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OVERLAY_COLORS } from '../constants/colors';
 import {
   BORDER_WIDTH,
   CENTERED_COLUMN,
@@ -15,6 +16,7 @@ import {
 import { SETTLE_SPRING } from '../constants/timing';
 import { useColors } from '../hooks/useColors';
 import { usePullDownGesture } from '../hooks/usePullDownGesture';
+import { useSystemBars } from '../hooks/useSystemBars';
 import { useToastClearance } from '../hooks/useToastClearance';
 import { useCloseRoute } from '../navigation/useCloseRoute';
 import { Backdrop } from './Backdrop';
@@ -45,6 +47,7 @@ export function BottomSheet({ title, icon, children }: BottomSheetProps): ReactN
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - openProgress.get()) * height }],
   }));
+  useSystemBars(OVERLAY_COLORS, colors);
   useToastClearance(Math.min(height, frame.height * 0.8) - insets.bottom);
 
   useEffect(() => {

@@ -28,6 +28,7 @@ export function Input({
   isInvalid,
   containerStyle,
   style,
+  onFocus,
   onBlur,
   ...inputProps
 }: InputProps): ReactNode {
@@ -49,7 +50,10 @@ export function Input({
         cursorColor={colors.accentText}
         underlineColorAndroid="transparent"
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../constants/dimensions';
 
 /** The padded, scrolling content of a `Screen`. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+export function ScrollBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
   );
 }
 

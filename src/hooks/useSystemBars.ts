@@ -2,15 +2,25 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { LIGHT_COLORS, type ThemeColors } from '../constants/colors';
+import type { BarIconStyle } from '../services/DisplayService';
 import { useServices } from '../services/ServicesContext';
 
-/** Keeps the system bar icons legible on `colors` while the calling screen has focus. */
-export function useSystemBars(colors: ThemeColors): void {
+function getIconStyle(colors: ThemeColors): BarIconStyle {
+  return colors === LIGHT_COLORS ? 'dark' : 'light';
+}
+
+/** Keeps each system bar's icons legible on its colors while the calling screen has focus. */
+export function useSystemBars(
+  statusBarColors: ThemeColors,
+  navigationBarColors = statusBarColors,
+): void {
   const { display } = useServices();
-  const iconStyle = colors === LIGHT_COLORS ? 'dark' : 'light';
   useFocusEffect(
     useCallback(() => {
-      display.setSystemBarIconStyle(iconStyle);
-    }, [display, iconStyle]),
+      display.setSystemBarIconStyle(
+        getIconStyle(statusBarColors),
+        getIconStyle(navigationBarColors),
+      );
+    }, [display, statusBarColors, navigationBarColors]),
   );
 }

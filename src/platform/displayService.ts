@@ -5,5 +5,6 @@ export const displayService: DisplayService = {
   is24HourFormat: () => NativeLauncher.is24HourFormat(),
   getLocale: () => NativeLauncher.getLocale(),
   setFullBrightness: (isEnabled) => NativeLauncher.setFullBrightness(isEnabled),
-  setSystemBarIconStyle: (style) => NativeLauncher.setDarkSystemBarIcons(style === 'dark'),
+  setSystemBarIconStyle: (statusBar, navigationBar) =>
+    NativeLauncher.setDarkSystemBarIcons(statusBar === 'dark', navigationBar === 'dark'),
 };

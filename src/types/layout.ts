@@ -62,7 +62,6 @@ export type HomeItemContent =
 export type HomeItem<Content extends HomeItemContent = HomeItemContent> = Content &
   Placement & { id: string };
 
-export type ShortcutItem = HomeItem<ShortcutContent>;
 export type WidgetItem = HomeItem<WidgetContent>;
 export type FolderItem = HomeItem<FolderContent>;
 export type CodeItem = HomeItem<CodeContent>;

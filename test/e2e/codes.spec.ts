@@ -62,6 +62,17 @@ test.describe('acceptance check 11: Save writes a 1024×1024 PNG', () => {
   });
 });
 
+test('Create scrolls a field’s error into view on a small phone', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.openApp();
+  await phone.tapButtons('Menu', 'QR Tools');
+  await phone.tapTab('Wi-Fi');
+
+  await phone.getField('Password').fill('short');
+
+  await expect(page.getByText('A WPA password needs')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('From image', () => {
   test.beforeEach(async ({ phone }) => {
     await phone.openApp('camera=denied');

@@ -135,9 +135,9 @@ describe('displayService', () => {
     ['dark', true],
     ['light', false],
   ])('maps the %s icon style to isDark %p', (style, isDark) => {
-    displayService.setSystemBarIconStyle(style);
+    displayService.setSystemBarIconStyle(style, 'dark');
 
-    expect(NativeLauncher.setDarkSystemBarIcons).toHaveBeenCalledWith(isDark);
+    expect(NativeLauncher.setDarkSystemBarIcons).toHaveBeenCalledWith(isDark, true);
   });
 });
 

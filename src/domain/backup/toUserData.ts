@@ -1,6 +1,9 @@
 import type { Profile } from '../../types/apps';
 import type { HomeItem } from '../../types/layout';
 import type { UserData } from '../../types/userData';
+import { removeDuplicates } from '../../utils/collections';
+import { getAppId } from '../apps/appKeys';
+import { setFolderApps } from '../layout/folders';
 import type { Backup, BackupItem, ProfileType } from './backupSchema';
 
 /** No profile has a negative serial number, so apps with these count as not installed. */
@@ -21,8 +24,11 @@ function toHomeItem(item: BackupItem, profiles: Profile[]): HomeItem {
   switch (item.kind) {
     case 'code':
       return item;
-    case 'folder':
-      return { ...item, apps: item.apps.map((app) => replaceProfileType(app, profiles)) };
+    case 'folder': {
+      const folder = { ...item, apps: item.apps.map((app) => replaceProfileType(app, profiles)) };
+      // Copies of one app from two secondary profiles become the same app.
+      return setFolderApps(folder, removeDuplicates(folder.apps, getAppId)) ?? folder;
+    }
     case 'shortcut':
       return replaceProfileType(item, profiles);
     case 'pinnedShortcut':

@@ -1,8 +1,8 @@
 import { create as createQrSymbol } from 'qrcode';
 
 export const ERROR_CORRECTION_LEVEL = 'M';
-export const QUIET_ZONE_MODULE_COUNT = 4;
-export const EXPORT_SIZE_PX = 1024;
+const QUIET_ZONE_MODULE_COUNT = 4;
+const EXPORT_SIZE_PX = 1024;
 
 /** Returns the number of modules on one side of the symbol, without its quiet zone. */
 export function getModuleCount(rawValue: string): number {

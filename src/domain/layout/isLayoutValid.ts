@@ -1,7 +1,6 @@
 import { DOCK_SLOT_COUNT, MAX_PAGE_COUNT } from '../../constants/layout';
 import type { GridSize, HomeItem, Layout } from '../../types/layout';
 import { hasDuplicates } from '../../utils/collections';
-import { getAppId } from '../apps/appKeys';
 import { isPlacementFree } from './addItem';
 import { removeItem } from './items';
 
@@ -9,7 +8,7 @@ function isItemValid(item: HomeItem): boolean {
   if (item.kind === 'widget') {
     return item.dockSlot === null && item.spanX >= 1 && item.spanY >= 1;
   }
-  if (item.kind === 'folder' && (item.apps.length < 2 || hasDuplicates(item.apps.map(getAppId)))) {
+  if (item.kind === 'folder' && item.apps.length < 2) {
     return false;
   }
   const isValidInDock =

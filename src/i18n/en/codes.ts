@@ -3,6 +3,7 @@ export const codes = {
   alreadyPinned: 'This code is already on Home',
   binary: {
     title: 'Binary data',
+    noticeTitle: 'There is no text to show',
     message:
       'This code holds binary data, not text. It is probably meant for the app that issued it.',
   },

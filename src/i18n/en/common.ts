@@ -24,7 +24,7 @@ export const common = {
   share: 'Share',
   showPassword: 'Show password',
   today: { standalone: 'Today', inline: 'today' },
-  totals: '{{scannedTotal}} scanned · {{createdTotal}} created',
+  totals: '{{scannedTotal}} scanned · {{createdTotal}}\u00A0created',
   undo: 'Undo',
   wallpaper: 'Wallpaper',
   yes: 'Yes',

@@ -94,7 +94,7 @@ export interface Spec extends TurboModule {
   is24HourFormat(): boolean;
   getLocale(): string;
   setFullBrightness(isEnabled: boolean): void;
-  setDarkSystemBarIcons(isDark: boolean): void;
+  setDarkSystemBarIcons(isStatusDark: boolean, isNavigationDark: boolean): void;
 
   readTextFile(uri: string, maxByteCount: number): Promise<string>;
   /** Returns the URI of a new file in the cache directory. */

@@ -14,6 +14,7 @@ import { DraftField } from './DraftField';
 import { LivePreview } from './LivePreview';
 import { TypeSelector } from './TypeSelector';
 import { useDraft } from './useDraft';
+import { useFieldVisibility } from './useFieldVisibility';
 import { WifiFields } from './WifiFields';
 
 export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): ReactNode {
@@ -22,6 +23,7 @@ export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): Reac
   const createCode = useCodesStore((state) => state.createCode);
   const form = useDraft(route.params?.sharedText);
   const { draft, rawValue } = form;
+  const { scrollProps, tracker } = useFieldVisibility();
 
   function handleCreate(): void {
     // After the first tap of a double tap, QR Detail already has the focus.
@@ -51,17 +53,17 @@ export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): Reac
         <Button label={t('create.submit')} isDisabled={rawValue === null} onPress={handleCreate} />
       }
     >
-      <ScrollBody>
+      <ScrollBody {...scrollProps}>
         <TypeSelector selectedType={draft.type} onSelect={(type) => form.updateDraft({ type })} />
         <LivePreview rawValue={rawValue} />
         {draft.type === 'wifi' ? (
-          <WifiFields form={form} />
+          <WifiFields form={form} tracker={tracker} />
         ) : (
           PAYLOAD_FIELDS[draft.type].map((field) => (
-            <DraftField key={field} field={field} form={form} />
+            <DraftField key={field} field={field} form={form} tracker={tracker} />
           ))
         )}
-        <DraftField field="label" form={form} />
+        <DraftField field="label" form={form} tracker={tracker} />
       </ScrollBody>
     </Screen>
   );

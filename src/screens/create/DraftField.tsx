@@ -10,6 +10,7 @@ import { MAX_LABEL_LENGTH } from '../../constants/codes';
 import { SPACING } from '../../constants/dimensions';
 import type { DraftTextField } from '../../domain/codes/draft';
 import type { DraftForm } from './useDraft';
+import type { FieldTracker } from './useFieldVisibility';
 
 const LITERAL_INPUT: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -26,12 +27,13 @@ const INPUT_PROPS: Record<DraftTextField, TextInputProps> = {
   label: { maxLength: MAX_LABEL_LENGTH },
 };
 
-interface DraftFieldProps {
+export interface DraftFieldProps {
   field: DraftTextField;
   form: DraftForm;
+  tracker: FieldTracker;
 }
 
-export function DraftField({ field, form }: DraftFieldProps): ReactNode {
+export function DraftField({ field, form, tracker }: DraftFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const label = t(`create.fields.${field}`);
@@ -54,7 +56,10 @@ export function DraftField({ field, form }: DraftFieldProps): ReactNode {
   );
 
   return (
-    <View style={styles.field}>
+    <View
+      style={styles.field}
+      onLayout={(event) => tracker.trackLayout(field, event.nativeEvent.layout)}
+    >
       <Text variant="label" color="textSecondary" style={styles.text}>
         {label}
       </Text>
@@ -70,6 +75,8 @@ export function DraftField({ field, form }: DraftFieldProps): ReactNode {
         value={value}
         isInvalid={error !== undefined}
         onChangeText={setValue}
+        onFocus={() => tracker.trackFocus(field)}
+        onBlur={() => tracker.trackFocus(null)}
         trailing={
           field === 'password' ? (
             <PasswordToggle isVisible={isPasswordVisible} onChange={setIsPasswordVisible} />

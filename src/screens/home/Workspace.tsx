@@ -83,6 +83,7 @@ export function Workspace({ geometry, drawerProgress, isCovered }: WorkspaceProp
           key={selectedItem.id}
           item={selectedItem}
           provider={selectedProvider}
+          onRemove={() => commands.removeItem(selectedItem.id)}
           geometry={geometry}
         />
       )}

@@ -48,7 +48,7 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactNo
   const cause = getCause(error);
 
   useEffect(() => {
-    display.setSystemBarIconStyle('light');
+    display.setSystemBarIconStyle('light', 'light');
   }, [display]);
 
   const header = (

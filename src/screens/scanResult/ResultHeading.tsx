@@ -20,6 +20,10 @@ interface ResultHeadingProps {
 export function ResultHeading({ record, payload }: ResultHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormat();
+  const typeKey =
+    payload.contentType === 'wifi'
+      ? 'codes.wifiNetwork'
+      : (`codes.types.${payload.contentType}` as const);
   const details = [
     t(`codes.formats.${record.format}`),
     record.source && t(`codes.sources.${record.source}`),
@@ -29,11 +33,7 @@ export function ResultHeading({ record, payload }: ResultHeadingProps): ReactNod
     <View style={styles.heading}>
       <IconTile icon={CONTENT_TYPE_ICONS[payload.contentType]} size={64} />
       <Text variant="button" color="accentText" style={styles.type}>
-        {t(
-          payload.contentType === 'wifi'
-            ? 'codes.wifiNetwork'
-            : `codes.types.${payload.contentType}`,
-        )}
+        {t(record.rawValue === '' ? `codes.formats.${record.format}` : typeKey)}
       </Text>
       {payload.contentType === 'url' ? (
         // The end of a host identifies its owner, so it is never truncated.

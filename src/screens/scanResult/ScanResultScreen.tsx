@@ -6,7 +6,6 @@ import { PayloadFields } from '../../components/PayloadFields';
 import { RecordHeaderActions } from '../../components/RecordHeaderActions';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { parsePayload } from '../../domain/codes/parsePayload';
 import { containsSecret } from '../../domain/codes/payloadSummary';
 import type { ScreenProps } from '../../navigation/routes';
@@ -43,9 +42,7 @@ export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>): ReactNod
           />
         )}
         {isBinary ? (
-          <Text variant="paragraph" color="textSecondary">
-            {t('codes.binary.message')}
-          </Text>
+          <Notice title={t('codes.binary.noticeTitle')} message={t('codes.binary.message')} />
         ) : (
           <RawValueCard
             rawValue={rawValue}

@@ -9,6 +9,16 @@ describe('parseBackup', () => {
     expect(parseBackup(`\uFEFF${TEXT.replaceAll('\n', '\r\n')}\r\n`)).toEqual({ ok: true, backup });
   });
 
+  it('accepts a folder with one app from two secondary profiles', () => {
+    const folder = findItem('folder');
+    const workApp = { ...folder.apps[0], profile: 'work' };
+
+    expect(
+      parseBackup(JSON.stringify({ ...backup, items: [{ ...folder, apps: [workApp, workApp] }] }))
+        .ok,
+    ).toBe(true);
+  });
+
   it.each([
     ['', 'emptyFile'],
     ['a,b\n1,2', 'notBackup'],

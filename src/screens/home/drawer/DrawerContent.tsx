@@ -16,6 +16,7 @@ import { PROFILE_TABS, useDrawerApps, type ProfileTab } from './useDrawerApps';
 
 const TARGET_CELL_WIDTH = 104;
 const MIN_COLUMN_COUNT = 4;
+const MIN_INDEXED_APP_COUNT = 16;
 
 interface DrawerContentProps {
   width: number;
@@ -36,7 +37,7 @@ export function DrawerContent({ width, pullDown }: DrawerContentProps): ReactNod
   const { apps, appCount, hasWorkApps, isSearching } = useDrawerApps(query, tab);
   // Deferred, so that a keystroke shows before the grid's cells render.
   const gridApps = useDeferredValue(apps);
-  const hasLetterIndex = useDeferredValue(!isSearching);
+  const hasLetterIndex = useDeferredValue(!isSearching && apps.length >= MIN_INDEXED_APP_COUNT);
   const scrollResetKey = useDeferredValue([drawerMode === 'closed', tab, query].join());
   const hasTabs = hasWorkApps && !isSearching;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_CELL_WIDTH));

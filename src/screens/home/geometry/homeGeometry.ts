@@ -105,9 +105,9 @@ export function computeHomeGeometry({
   const fullLabelHeight =
     ICON_LABEL_GAP + TEXT_VARIANTS.small.lineHeight * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
   const hasLabels =
-    settings.labelsEnabled && cellHeight - fullLabelHeight - SPACING.xs >= MIN_LABELED_ICON_SIZE;
+    settings.labelsEnabled && cellHeight - fullLabelHeight - SPACING.sm >= MIN_LABELED_ICON_SIZE;
   const labelHeight = hasLabels ? fullLabelHeight : 0;
-  const fittingIconSize = Math.min(cellWidth - SPACING.lg, cellHeight - labelHeight - SPACING.xs);
+  const fittingIconSize = Math.min(cellWidth - SPACING.lg, cellHeight - labelHeight - SPACING.sm);
   const dockSlotWidth = (dock.width - 2 * SPACING.sm) / DOCK_SLOT_COUNT;
 
   return {

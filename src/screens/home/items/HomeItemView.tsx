@@ -29,6 +29,8 @@ export const HomeItemView = memo(function HomeItemView({
   const { label, accessibilityLabel, provider } = useItemDetails(item);
   const isEditing = useHomeStore((state) => state.isEditing);
   const isDragged = useHomeStore((state) => state.draggedItemId === item.id);
+  // The resize frame draws the badge of a selected widget, above its own outline.
+  const hasFrame = useHomeStore((state) => provider !== null && state.selectedItemId === item.id);
   const origin = getPlacementRect(geometry, item);
   const { x, y, width, height } = getContentRect(geometry, item);
   const contentRect = { x: x - origin.x, y: y - origin.y, width, height };
@@ -62,7 +64,7 @@ export const HomeItemView = memo(function HomeItemView({
           <ItemIcon item={item} size={width} />
         </IconCell>
       )}
-      {isEditing && (
+      {isEditing && !hasFrame && (
         <RemoveBadge
           itemLabel={accessibilityLabel}
           corner={contentRect}

@@ -18,8 +18,10 @@ import { useLayoutStore } from '../../../stores/StoresContext';
 import type { HomeItem } from '../../../types/layout';
 import type { WidgetProvider } from '../../../types/widgets';
 import type { HomeGeometry } from '../geometry/homeGeometry';
-import { getAreaRect } from '../geometry/itemRects';
+import { getAreaRect, getContentRect } from '../geometry/itemRects';
 import { getAnimatedRectStyle, insetRect, type Rect } from '../geometry/rects';
+import { RemoveBadge } from '../items/RemoveBadge';
+import { useItemDetails } from '../items/useItemDetails';
 import { ResizeHandle } from './ResizeHandle';
 
 const FRAME_INSET = 3;
@@ -28,11 +30,13 @@ interface ResizeFrameProps {
   item: HomeItem;
   provider: WidgetProvider;
   geometry: HomeGeometry;
+  onRemove: () => void;
 }
 
 /** Outlines a widget, with a handle on each edge that its provider lets move. */
-export function ResizeFrame({ item, provider, geometry }: ResizeFrameProps): ReactNode {
+export function ResizeFrame({ item, provider, geometry, onRemove }: ResizeFrameProps): ReactNode {
   const { reportResult } = useNotifier();
+  const { accessibilityLabel } = useItemDetails(item);
   const updateLayout = useLayoutStore((state) => state.updateLayout);
   const draftArea = useSharedValue<Area | null>(null);
   const frameRect = useDerivedValue<Rect>(() =>
@@ -56,9 +60,6 @@ export function ResizeFrame({ item, provider, geometry }: ResizeFrameProps): Rea
     draftArea.set(null);
   }
 
-  if (edges.length === 0) {
-    return null;
-  }
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Animated.View style={[styles.frame, frameStyle]} />
@@ -74,6 +75,11 @@ export function ResizeFrame({ item, provider, geometry }: ResizeFrameProps): Rea
           onRelease={handleRelease}
         />
       ))}
+      <RemoveBadge
+        itemLabel={accessibilityLabel}
+        corner={getContentRect(geometry, item)}
+        onPress={onRemove}
+      />
     </View>
   );
 }
