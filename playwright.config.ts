@@ -18,6 +18,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import type { ColorName } from '../constants/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/dimensions';
 import { useColors } from '../hooks/useColors';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,9 @@ const VARIANT_COLORS = {
   outlined: { fill: 'surface', content: 'text' },
   danger: { fill: 'danger', content: 'onDanger' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
+
+/** Larger labels would leave a small phone no room for content above its buttons. */
+const FONT_SCALE_LIMIT = 1.6;
 
 const DISABLED_COLORS = { fill: 'surfaceRaised', content: 'textDisabled' } as const;
 
@@ -42,6 +46,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { fill, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -55,9 +60,16 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[content]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={content} />
+        icon && !hasLargeText && <Icon name={icon} size={20} color={content} />
       )}
-      <Text variant="button" color={content} isCentered isCompact={isCompact} style={styles.label}>
+      <Text
+        variant="button"
+        color={content}
+        isCentered
+        isCompact={isCompact}
+        {...(!isCompact && { maxFontSizeMultiplier: FONT_SCALE_LIMIT })}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

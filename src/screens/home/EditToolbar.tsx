@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { SPACING } from '../../constants/dimensions';
 import { useAppCommands } from '../../hooks/useAppCommands';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useHomeStore } from '../../stores/StoresContext';
 import type { HomeGeometry } from './geometry/homeGeometry';
@@ -18,7 +17,6 @@ export function EditToolbar({ geometry }: { geometry: HomeGeometry }): ReactNode
   const { openWallpaperPicker } = useAppCommands();
   const stopEditing = useHomeStore((state) => state.stopEditing);
   const pageId = useCurrentPageId();
-  const hasLargeText = useHasLargeText();
 
   function openWidgetPicker(): void {
     const { columns, rows, cellWidth, cellHeight } = geometry;
@@ -50,7 +48,7 @@ export function EditToolbar({ geometry }: { geometry: HomeGeometry }): ReactNode
         <Button
           key={button.label}
           {...button}
-          icon={hasLargeText ? undefined : button.icon}
+
           isCompact
           style={styles.button}
         />
