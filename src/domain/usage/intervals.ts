@@ -8,23 +8,28 @@ export function getDurationMs({ startsAt, endsAt }: Interval): number {
   return Math.max(0, endsAt - startsAt);
 }
 
+function areIntersecting(first: Interval, second: Interval): boolean {
+  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
+/** Neither interval may end before it starts. */
 export function getOverlapMs(first: Interval, second: Interval): number {
-  return Math.max(
-    0,
-    Math.min(first.endsAt, second.endsAt) - Math.max(first.startsAt, second.startsAt),
-  );
+  return areIntersecting(first, second)
+    ? Math.min(first.endsAt, second.endsAt) - Math.max(first.startsAt, second.startsAt)
+    : 0;
 }
 
 /** Returns the union of `intervals` as sorted, disjoint intervals. */
 export function mergeIntervals(intervals: Interval[]): Interval[] {
   const mergedIntervals: Interval[] = [];
   const sortedIntervals = [...intervals].sort((first, second) => first.startsAt - second.startsAt);
-  for (const { startsAt, endsAt } of sortedIntervals) {
-    const lastInterval = mergedIntervals.at(-1);
-    if (lastInterval !== undefined && startsAt <= lastInterval.endsAt) {
-      lastInterval.endsAt = Math.max(lastInterval.endsAt, endsAt);
-    } else {
-      mergedIntervals.push({ startsAt, endsAt });
+  for (const interval of sortedIntervals) {
+    const lastIndex = mergedIntervals.length - 1;
+    const lastInterval = mergedIntervals[lastIndex];
+    if (lastInterval === undefined || interval.startsAt > lastInterval.endsAt) {
+      mergedIntervals.push(interval);
+    } else if (interval.endsAt > lastInterval.endsAt) {
+      mergedIntervals[lastIndex] = { startsAt: lastInterval.startsAt, endsAt: interval.endsAt };
     }
   }
   return mergedIntervals;
