@@ -3,10 +3,6 @@ import { expect, test as baseTest } from '@playwright/test';
 const LONG_PRESS_MS = 650;
 const MOVE_STEP_COUNT = 12;
 
-/** react-native-web's notices about props that are correct on Android. */
-const WEB_ONLY_WARNING =
-  /"textShadow\*" style props|props\.pointerEvents is deprecated|`useNativeDriver` is not supported/;
-
 export async function getCenter(target) {
   if ('x' in target) {
     return target;
@@ -120,7 +116,7 @@ export const test = baseTest.extend({
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type()) && !WEB_ONLY_WARNING.test(message.text())) {
+      if (['warning', 'error'].includes(message.type())) {
         problems.push(message.text());
       }
     });

@@ -92,6 +92,15 @@ describe('History', () => {
     ]);
   });
 
+  it('recovers from a failed query with "Try again"', async () => {
+    const phone = await renderApp(DATA);
+    jest.spyOn(phone.driver, 'queryAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await pressButtons('Menu', 'History', 'Try again');
+
+    expect(getButton('Value 1')).toBeOnTheScreen();
+  });
+
   it('filters by tab', async () => {
     await openHistory(DATA);
 

@@ -1,9 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createSampleApp, SAMPLE_PIN_REQUEST } from '../../dev/samples/apps';
+import { SAMPLE_PIN_REQUEST } from '../../dev/samples/apps';
 import * as iconCellModule from '../../src/components/IconCell';
-import { createRange } from '../../src/utils/collections';
-import { createFullLayout, createShortcut } from '../support/factories';
+import { createFullLayout, createManyApps, createShortcut } from '../support/factories';
 import {
   advanceTime,
   answerPrompt,
@@ -75,7 +74,7 @@ describe('Home', () => {
   });
 
   it('mounts at most three pages', async () => {
-    const apps = createRange(200).map((index) => createSampleApp(`App${index}`));
+    const apps = createManyApps(500);
     await renderApp({ layout: createFullLayout(10), deviceState: { apps } });
 
     await showNextPage();
@@ -86,7 +85,10 @@ describe('Home', () => {
 
   it('renders no cell on a resume with no change', async () => {
     const renderCell = jest.spyOn(iconCellModule, 'IconCell');
-    const phone = await renderApp({ hasSampleData: true });
+    const phone = await renderApp({
+      hasSampleData: true,
+      deviceState: { apps: createManyApps(500) },
+    });
     await advanceTime(1_000);
     expect(renderCell).toHaveBeenCalled();
     renderCell.mockClear();

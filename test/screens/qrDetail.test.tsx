@@ -115,6 +115,14 @@ describe('a pinned code', () => {
     expect(getButton('Guest Wi-Fi').findAllByType(QRCode)).toEqual([]);
   });
 
+  it('can be removed from its own screen', async () => {
+    await renderApp({ hasSampleData: true });
+
+    await pressButtons('Guest Wi-Fi', 'Remove from Home');
+
+    expect(screen.queryByText('Guest Wi-Fi')).toBeNull();
+  });
+
   it('is added once when pinned twice', async () => {
     const phone = await openDetail();
 

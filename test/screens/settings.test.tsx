@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 
 import { version } from '../../package.json';
 import { LIGHT_COLORS } from '../../src/constants/colors';
@@ -91,6 +92,15 @@ describe('Settings', () => {
     await pressButtons('Theme');
 
     await pressControl('radio', 'Light');
+
+    expect(screen.getByText('Settings')).toHaveStyle({ color: LIGHT_COLORS.text });
+  });
+
+  it('follows the phone’s light mode with the System theme', async () => {
+    useColorScheme.mockReturnValue('light');
+    await pressButtons('Theme');
+
+    await pressControl('radio', 'System');
 
     expect(screen.getByText('Settings')).toHaveStyle({ color: LIGHT_COLORS.text });
   });

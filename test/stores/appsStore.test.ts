@@ -7,7 +7,7 @@ import {
   WORK_PROFILE,
 } from '../../dev/samples/apps';
 import { getAppId } from '../../src/domain/apps/appKeys';
-import { createFolder, createShortcut, createWidget } from '../support/factories';
+import { createFolder, createManyApps, createShortcut, createWidget } from '../support/factories';
 import { createTestPhone, flushPromises, startStores } from '../support/testPhone';
 
 const MAPS = getSampleApp('Maps');
@@ -107,7 +107,9 @@ describe('a shortcut keeps its cell', () => {
 
 describe('refreshApps', () => {
   it('runs no statement on a resume with no change', async () => {
-    const phone = await startStores(await createTestPhone({ hasSampleData: true }));
+    const phone = await startStores(
+      await createTestPhone({ hasSampleData: true, deviceState: { apps: createManyApps(500) } }),
+    );
     const prepare = jest.spyOn(phone.database, 'prepare');
 
     phone.device.resumeApp();

@@ -1,3 +1,4 @@
+import { createSampleApp, SAMPLE_APPS } from '../../dev/samples/apps';
 import { createItem } from '../../src/domain/layout/items';
 import { createRange } from '../../src/utils/collections';
 
@@ -57,6 +58,14 @@ export function createFullLayout(pageCount, grid = SMALL_GRID) {
     }),
   );
   return createLayout(items, { pageCount, grid });
+}
+
+/** Returns the sample apps, then those that `createFullLayout` refers to. */
+export function createManyApps(count) {
+  return [
+    ...SAMPLE_APPS,
+    ...createRange(count - SAMPLE_APPS.length).map((index) => createSampleApp(`App${index}`)),
+  ];
 }
 
 export function createDockItems(count) {
