@@ -41,7 +41,9 @@ export function DrawerEmptyState({ isSearching, columnCount }: DrawerEmptyStateP
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {createRange(columnCount * SKELETON_ROW_COUNT).map((index) => (
         <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <View style={[getTileStyle(APP_ICON_SIZE), { backgroundColor: colors.surfaceRaised }]} />
+          <View
+            style={[getTileStyle(APP_ICON_SIZE), { backgroundColor: colors.text, opacity: 0.12 }]}
+          />
         </View>
       ))}
     </View>
