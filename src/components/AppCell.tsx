@@ -6,6 +6,7 @@ import { APP_ICON_SIZE } from '../constants/dimensions';
 import { getAppAccessibilityLabel } from '../i18n/getAppAccessibilityLabel';
 import type { InstalledApp } from '../types/apps';
 import { AppIcon } from './AppIcon';
+import { getAccessibilityActionProps } from './getAccessibilityActionProps';
 import { IconCell } from './IconCell';
 
 export const APP_CELL_HEIGHT = 104;
@@ -28,8 +29,9 @@ export const AppCell = memo(function AppCell({
       <IconCell
         label={app.label}
         aria-label={getAppAccessibilityLabel(app, t)}
-        accessibilityActions={[{ name: 'longpress', label: t('apps.showActions') }]}
-        onAccessibilityAction={() => onLongPress(app)}
+        {...getAccessibilityActionProps([
+          { name: 'longpress', label: t('apps.showActions'), run: () => onLongPress(app) },
+        ])}
         onPress={() => onPress(app)}
         onLongPress={() => onLongPress(app)}
       >

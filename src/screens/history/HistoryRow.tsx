@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CONTENT_TYPE_ICONS } from '../../components/contentTypeIcons';
+import { getAccessibilityActionProps } from '../../components/getAccessibilityActionProps';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -45,8 +46,9 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: CodeRec
           </Text>
         }
         accessibilityHint={[subtitle, time].join(t('common.separator'))}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={() => deleteRecord(record)}
+        {...getAccessibilityActionProps([
+          { name: 'delete', label: t('common.delete'), run: () => deleteRecord(record) },
+        ])}
         onPress={openRecord}
       />
     </SwipeToDelete>

@@ -1,10 +1,11 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getAccessibilityActionProps } from '../../../components/getAccessibilityActionProps';
 import { createLetterSections } from '../../../domain/apps/letterIndex';
 import { useServices } from '../../../services/ServicesContext';
 import type { InstalledApp } from '../../../types/apps';
@@ -29,7 +30,7 @@ export function LetterIndex({ apps, pullGesture, onSelectApp }: LetterIndexProps
   const sectionCount = sections.length;
   const [height, setHeight] = useState(sectionCount * MAX_LETTER_HEIGHT);
   const touchedIndex = useSharedValue(NO_SECTION);
-  const announcedIndexRef = useRef(0);
+  const [announcedIndex, setAnnouncedIndex] = useState(0);
   // With more initials than fit, as with Chinese labels, only some are drawn.
   const letterStride = Math.max(1, Math.ceil((sectionCount * MIN_LETTER_HEIGHT) / height));
 
@@ -39,8 +40,8 @@ export function LetterIndex({ apps, pullGesture, onSelectApp }: LetterIndexProps
   }
 
   function stepSection(step: number): void {
-    const sectionIndex = clamp(announcedIndexRef.current + step, 0, sectionCount - 1);
-    announcedIndexRef.current = sectionIndex;
+    const sectionIndex = clamp(announcedIndex + step, 0, sectionCount - 1);
+    setAnnouncedIndex(sectionIndex);
     selectSection(sectionIndex);
     AccessibilityInfo.announceForAccessibility(sections[sectionIndex]?.letter ?? '');
   }
@@ -72,13 +73,10 @@ export function LetterIndex({ apps, pullGesture, onSelectApp }: LetterIndexProps
           accessible
           accessibilityRole="adjustable"
           aria-label={t('apps.letterIndex')}
-          accessibilityActions={[
-            { name: 'increment', label: t('apps.nextLetter') },
-            { name: 'decrement', label: t('apps.previousLetter') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            stepSection(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
+          {...getAccessibilityActionProps([
+            { name: 'increment', label: t('apps.nextLetter'), run: () => stepSection(1) },
+            { name: 'decrement', label: t('apps.previousLetter'), run: () => stepSection(-1) },
+          ])}
           onLayout={(event) => setHeight(Math.max(1, event.nativeEvent.layout.height))}
           style={[styles.index, { height: sectionCount * MAX_LETTER_HEIGHT }]}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { getAccessibilityActionProps } from '../../../components/getAccessibilityActionProps';
 import { OVERLAY_COLORS } from '../../../constants/colors';
 import { RADII } from '../../../constants/dimensions';
 import { useHomeStore, useLayoutStore } from '../../../stores/StoresContext';
@@ -42,13 +43,10 @@ export function PageIndicator({ rect, pagePosition }: PageIndicatorProps): React
       accessible
       accessibilityRole="adjustable"
       aria-label={t('home.pagePosition', { number: pageIndex + 1, pageCount })}
-      accessibilityActions={[
-        { name: 'increment', label: t('home.nextPage') },
-        { name: 'decrement', label: t('home.previousPage') },
-      ]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        showPage(pageIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      {...getAccessibilityActionProps([
+        { name: 'increment', label: t('home.nextPage'), run: () => showPage(pageIndex + 1) },
+        { name: 'decrement', label: t('home.previousPage'), run: () => showPage(pageIndex - 1) },
+      ])}
       style={[getRectStyle(rect), styles.indicator]}
     >
       {createRange(pageCount).map((index) => (
