@@ -1,4 +1,5 @@
 import { test } from '../../test/e2e/phone';
+import { FAULT_SCENES } from './faultScenes';
 import { HOME_SCENES } from './homeScenes';
 import { TOOL_SCENES } from './toolScenes';
 
@@ -17,7 +18,11 @@ for (const { width, height, theme } of VARIANTS) {
   test.describe(variantName, () => {
     test.use({ viewport: { width, height } });
 
-    for (const [name, [query, runSteps]] of Object.entries({ ...HOME_SCENES, ...TOOL_SCENES })) {
+    for (const [name, [query, runSteps]] of Object.entries({
+      ...HOME_SCENES,
+      ...TOOL_SCENES,
+      ...FAULT_SCENES,
+    })) {
       test(name, async ({ phone, page }) => {
         await phone.openApp(query);
         if (theme === 'light') {

@@ -3,7 +3,7 @@ const CLOCK_AREA = { x: 300, y: 60 };
 
 const enterEditMode = (phone) => phone.longPress(CLOCK_AREA);
 
-async function openWidgetPicker(phone) {
+export async function openWidgetPicker(phone) {
   await enterEditMode(phone);
   await phone.tapButton('Widgets');
 }
